@@ -1,0 +1,19 @@
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A button that shows when it is pressed or disabled. */
+export function Touchable({ style, ...props }: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({ pressed }) => [
+        style,
+        (pressed || props.disabled) && { opacity: props.disabled ? 0.5 : 0.65 },
+      ]}
+    />
+  );
+}

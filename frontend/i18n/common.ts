@@ -1,0 +1,36 @@
+import { messages } from './messages';
+
+export const common = messages({
+  en: {
+    tabs: { index: 'Nearby', map: 'Map', recommended: 'Recommended', saved: 'Saved', journal: 'Journal' },
+    settings: 'Settings',
+    back: 'Back',
+    close: 'Close',
+    cancel: 'Cancel',
+    retry: 'Try again',
+    loading: 'Loading',
+    offline: "You're offline",
+    unreachable: 'Cannot reach the server. Check your connection.',
+    refused: 'The server could not answer that.',
+    tooMany: 'Too many requests. Wait a minute.',
+    sample: 'Sample data: these cafes are not real.',
+    noPage: 'There is no such page',
+    toNearby: 'Find cafes nearby',
+  },
+  ja: {
+    tabs: { index: '近く', map: '地図', recommended: 'おすすめ', saved: '保存', journal: '記録' },
+    settings: '設定',
+    back: '戻る',
+    close: '閉じる',
+    cancel: 'キャンセル',
+    retry: '再試行',
+    loading: '読み込み中',
+    offline: 'オフラインです',
+    unreachable: 'サーバーに接続できません。通信状況をご確認ください。',
+    refused: 'サーバーで処理できませんでした。',
+    tooMany: 'アクセスが集中しています。1分ほどお待ちください。',
+    sample: 'サンプルデータです。実在のカフェではありません。',
+    noPage: 'ページが見つかりません',
+    toNearby: '近くのカフェを探す',
+  },
+});

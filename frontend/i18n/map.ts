@@ -1,0 +1,3 @@
+import { messages } from './messages';
+
+export const map = messages({ en: {}, ja: {} });

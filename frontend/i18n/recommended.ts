@@ -1,0 +1,3 @@
+import { messages } from './messages';
+
+export const recommended = messages({ en: {}, ja: {} });
