@@ -20,7 +20,9 @@ const project = (platform) => ({
     '^axios$': require.resolve('axios'),
   },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['device', 'location', 'maps'].map((name) => `<rootDir>/test/mocks/${name}.ts`),
+  setupFilesAfterEnv: ['device', 'location', 'maps', 'time-picker'].map(
+    (name) => `<rootDir>/test/mocks/${name}.ts`,
+  ),
 });
 
 module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

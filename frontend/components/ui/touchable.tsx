@@ -1,4 +1,5 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { spaceKeyProps } from './space-key';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -9,6 +10,7 @@ export function Touchable({ style, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
+      {...spaceKeyProps(props)}
       {...props}
       style={({ pressed }) => [
         style,
