@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { CafePanel } from '@/components/detail/cafe-panel';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useWide } from '@/hooks/use-wide';
@@ -8,6 +9,10 @@ import { TabBar } from './tab-bar';
 export function TabShell() {
   const palette = usePalette();
   const wide = useWide();
+  const surface = [
+    { backgroundColor: palette.background, borderColor: palette.border },
+    wide && styles.sheet,
+  ];
   return (
     <View role="main" style={[styles.shell, wide && styles.wideShell]}>
       <Tabs
@@ -16,12 +21,10 @@ export function TabShell() {
         screenOptions={{
           headerShown: false,
           tabBarPosition: wide ? 'left' : 'bottom',
-          sceneStyle: [
-            { backgroundColor: palette.background, borderColor: palette.border },
-            wide && styles.sheet,
-          ],
+          sceneStyle: surface,
         }}
       />
+      {wide && <CafePanel style={surface} />}
     </View>
   );
 }

@@ -1,0 +1,1 @@
+export { CafeScreen as default } from '@/components/detail/cafe-screen';
