@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { FILTER_IDS } from '@cafe-finder/domain/filters';
+import { FacilityIcon } from '@/components/cafe/facility-icon';
+import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { SPACE } from '@/constants/theme';
+import { useFilterLabel } from '@/hooks/use-filter-label';
+import { usePalette } from '@/hooks/use-palette';
+import { useSearchInAddress } from '@/hooks/use-search-in-address';
+import { useWide } from '@/hooks/use-wide';
+import { clearFilters, switchFilter, useSearch } from '@/stores/search';
+import { TimeChip } from './time-chip';
+
+/** The time control and the chips. They wrap on a wide screen, and scroll under a thumb. It pads itself. */
+export function FilterBar() {
+  useSearchInAddress();
+  const { t } = useTranslation('nearby');
+  const labelOf = useFilterLabel();
+  const palette = usePalette();
+  const wide = useWide();
+  const filters = useSearch((search) => search.filters);
+  const timed = useSearch((search) => search.atMs !== null);
+
+  const chips = (
+    <>
+      <TimeChip />
+      {FILTER_IDS.map((id) => {
+        const active = filters.includes(id);
+        return (
+          <Chip
+            key={id}
+            label={labelOf(id)}
+            active={active}
+            icon={<FacilityIcon id={id} size={16} color={active ? 'onTintFill' : 'muted'} />}
+            onPress={() => switchFilter(id)}
+          />
+        );
+      })}
+    </>
+  );
+  const clear = (filters.length > 0 || timed) && (
+    <Button
+      look="plain"
+      label={filters.length > 0 ? t('clearCount', { chips: filters.length }) : t('clear')}
+      aria-label={t('clearFilters')}
+      onPress={clearFilters}
+    />
+  );
+
+  return (
+    <View role="group" aria-label={t('filters')} style={wide ? [styles.chips, styles.wrap] : styles.bar}>
+      {wide ? (
+        <>
+          {chips}
+          {clear}
+        </>
+      ) : (
+        <>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.chips}
+          >
+            {chips}
+          </ScrollView>
+          {clear && <View style={[styles.pinned, { borderColor: palette.border }]}>{clear}</View>}
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center' },
+  chips: { flexDirection: 'row', columnGap: SPACE.xs, paddingHorizontal: SPACE.page },
+  wrap: { flexWrap: 'wrap' },
+  pinned: { borderLeftWidth: 1 },
+});
