@@ -34,7 +34,7 @@ export function romanise(kana: string): string {
       spellHiragana(run)
         // In いのうえ and まつうら the う starts a word of its own.
         .replace(/ou(?!e|ra$|chi$|mi$)|oo(?!ka$)/g, 'o')
-        .replace(/(?<=y|sh|ch|j)uu/g, 'u'),
+        .replace(/uu(?!e|ra$|chi$|mi$)/g, 'u'),
     )
     .replace(/(?<=^|[ (])[a-z]/g, (letter) => letter.toUpperCase())
     .trim();
@@ -49,7 +49,7 @@ export function soundKey(folded: string): string {
     .replace(/m(?=[bpm])/g, 'n')
     .replace(/tch/g, 'cch')
     .replace(/(sh|ch|j)(?=[auo])/g, '$1y')
-    .replace(/sh|ch|j|ts|fu|d(?=[uz])|l/g, (spelling) => PLAIN_SPELLINGS[spelling]!)
+    .replace(/sh|ch|j|ts|hu|d(?=[uz])|l/g, (spelling) => PLAIN_SPELLINGS[spelling]!)
     .replace(/ct/g, 'tt')
     .replace(/oh(?![aiueoy])/g, 'o')
     .replace(/o[ou]+/g, 'o')
@@ -61,7 +61,7 @@ const PLAIN_SPELLINGS: Record<string, string> = {
   ch: 't',
   j: 'z',
   ts: 't',
-  fu: 'hu',
+  hu: 'fu',
   d: 'z',
   l: 'r',
 };

@@ -1,0 +1,28 @@
+import { expect, test } from 'vitest';
+import { CHAIN_NAMES } from '@cafe-finder/domain/chain-names';
+import { makeCafe } from '../../test/cafes';
+import { nameMatcher } from './name-match';
+
+const starbucks = Object.keys(CHAIN_NAMES).find((id) => CHAIN_NAMES[id]!.en.startsWith('Starbucks'));
+const cafes = [
+  makeCafe({ name: '喫茶 星', nameKana: 'キッサホシ' }),
+  makeCafe({ name: 'Café Tsubame' }),
+  makeCafe({ name: 'スターバックス 渋谷店', chainId: starbucks }),
+  makeCafe({ name: '珈琲 月' }),
+  makeCafe({ name: '&' }),
+];
+
+test.each([
+  ['喫茶星', ['喫茶 星']],
+  ['ﾎｼ', ['喫茶 星']],
+  ['hoshi kissa', ['喫茶 星']],
+  ['ＣＡＦＥ', ['Café Tsubame']],
+  ['つばめ', ['Café Tsubame']],
+  ['starbucks 渋谷', ['スターバックス 渋谷店']],
+  ['starbucks 新宿', []],
+  ['tsuki', []],
+  ['&', ['&']],
+  ['%', []],
+])('%s finds %j', (q, names) => {
+  expect(cafes.filter(nameMatcher(q)).map(({ name }) => name)).toEqual(names);
+});
