@@ -18,7 +18,7 @@ export default async function loadCatalogues(): Promise<void> {
     console.warn('CAFE_DATA_DIR has no cafe files: the tests of the real catalogue are skipped.');
   for (const kind of hasRealData ? (['real', 'sample'] as const) : (['sample'] as const)) {
     await buildIfStale({
-      inputs: ['backend/src/catalogue', 'backend/migrations'],
+      inputs: ['backend/src/catalogue', 'backend/src/areas', 'backend/migrations'],
       settings: dataDir,
       output: loadedState(kind),
       async make(folder) {

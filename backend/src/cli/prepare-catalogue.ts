@@ -12,11 +12,18 @@ const HOW_TO_GET_CAFES =
 
 const isEmpty = (db: Database) => db.select({ id: cafes.id }).from(cafes).limit(1).get() === undefined;
 
+/** Built with the first load, so that the first area search does not wait for it. */
+async function prepareAreaTable({ dataDir }: Settings, { filesDir }: State): Promise<void> {
+  const { prepareAreas } = await import('../areas/area-table');
+  await prepareAreas(dataDir, filesDir);
+}
+
 async function openSample(settings: Settings): Promise<State> {
   const state = openState(settings, 'sample');
   if (isEmpty(state.db)) {
     const { generateSampleCafes } = await import('../catalogue/sample/generate');
     saveBaseCafes(state.db, generateSampleCafes());
+    await prepareAreaTable(settings, state);
   }
   console.log(`This is the sample catalogue: its cafes are not real.\n${HOW_TO_GET_CAFES}`);
   return state;
@@ -33,6 +40,7 @@ export async function prepareCatalogue(
   if (hasCafeFiles(settings.dataDir)) {
     const { importCatalogue } = await import('../catalogue/import');
     await importCatalogue({ db: state.db, dataDir: settings.dataDir });
+    await prepareAreaTable(settings, state);
     return state;
   }
   state.db.$client.close();

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { makeCafe, renderApp, withBackend } from '@/test/render-app';
 
 describe('on the sample catalogue', () => {
-  withBackend({ args: ['--sample'] });
+  withBackend({ args: ['--sample'], env: { CAFE_DATA_DIR: 'no-data' } });
 
   test('a notice says that the cafes are not real', async () => {
     renderApp();
