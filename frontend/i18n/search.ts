@@ -1,3 +1,52 @@
 import { messages } from './messages';
 
-export const search = messages({ en: {}, ja: {} });
+export const search = messages({
+  en: {
+    label: 'Search area',
+    placeholder: 'Station, area, postal code or cafe',
+    close: 'Close search',
+    suggestions: 'Suggestions',
+    recent: 'Recent places',
+    forget: 'Clear recent places',
+    searching: 'Searching',
+    nothing: 'Nothing found for “{{text}}”. Try a station or city close by.',
+    unknownCode: 'There is no postal code {{code}} in our list. Check the digits, or type a place name.',
+    partialCode: 'A postal code has 7 digits, such as 150-0001.',
+    near: 'Near {{place}}',
+    nearRough: 'Near {{place}}. This centre is rough: a station gives better distances.',
+    myPosition: 'Use my location',
+    kind: {
+      prefecture: 'Prefecture',
+      city: 'Municipality',
+      ward: 'Ward',
+      town: 'Neighbourhood',
+      station: 'Station',
+      postalCode: 'Postal code',
+      cafe: 'Cafe',
+    },
+  },
+  ja: {
+    label: 'エリアを検索',
+    placeholder: '駅名・地名・郵便番号・店名',
+    close: '検索を閉じる',
+    suggestions: '候補',
+    recent: '最近の場所',
+    forget: '履歴を消去',
+    searching: '検索中',
+    nothing: '「{{text}}」は見つかりませんでした。近くの駅名や市区町村名でお試しください。',
+    unknownCode: '郵便番号 {{code}} は見つかりませんでした。番号をご確認いただくか、地名を入力してください。',
+    partialCode: '郵便番号は7桁で入力してください（例：150-0001）。',
+    near: '{{place}}の周辺',
+    nearRough: '{{place}}の周辺（おおよその位置）。駅名で探すと距離がより正確になります。',
+    myPosition: '現在地に戻す',
+    kind: {
+      prefecture: '都道府県',
+      city: '市町村',
+      ward: '区',
+      town: '町名',
+      station: '駅',
+      postalCode: '郵便番号',
+      cafe: 'カフェ',
+    },
+  },
+});
