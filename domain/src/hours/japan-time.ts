@@ -20,8 +20,14 @@ export function calendarDate(day: number): { year: number; month: number; date: 
   return { year: utc.getUTCFullYear(), month: utc.getUTCMonth() + 1, date: utc.getUTCDate() };
 }
 
+const ZERO = '0'.charCodeAt(0);
+
+// It runs for each cafe of an "open now" search, so it makes no substrings.
+const twoDigits = (text: string, at: number) =>
+  (text.charCodeAt(at) - ZERO) * 10 + text.charCodeAt(at + 1) - ZERO;
+
 /** Minutes since midnight of "HH:mm". */
-export const clockMinutes = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+export const clockMinutes = (time: string): number => twoDigits(time, 0) * 60 + twoDigits(time, 3);
 
 /** "HH:mm" of minutes since midnight, wrapping into the next day. */
 export function clockTime(minutes: number): string {
