@@ -3,6 +3,7 @@ import { foldText } from '@cafe-finder/domain/japanese-text';
 import { PREFECTURES } from '@cafe-finder/domain/prefectures';
 import { romanise, soundKey } from '@cafe-finder/domain/romanise';
 import type { Area } from '@cafe-finder/domain/schemas/area';
+import { JoinedTexts } from '../search/joined-texts';
 import { csvRows } from './csv-rows';
 import { bareReading, inside, type Municipality } from './municipalities';
 import { placeKey } from './place-keys';
@@ -14,13 +15,16 @@ export interface Entry {
   weight: number;
 }
 
+const MOST_INNER_MATCHES = 200;
 const WEIGHTS = { bigCity: 18, prefecture: 15, city: 14, station: 9, smallTown: 8, ward: 6 };
 
 /** Prefectures, municipalities and stations, under every spelling of their names. */
 export class Landmarks {
   private readonly byInitial = new Map<string, Entry[]>();
+  private allKeys?: JoinedTexts<Entry>;
 
   add(area: Area, weight: number, names: string[], readings: string[]): void {
+    this.allKeys = undefined;
     const spoken = readings.map(foldText);
     for (const key of new Set([...names.map(placeKey), ...spoken, ...spoken.map(soundKey)])) {
       const entries = this.byInitial.get(key.charAt(0)) ?? [];
@@ -30,15 +34,23 @@ export class Landmarks {
   }
 
   startingWith(key: string): Entry[] {
-    return this.byInitial.get(key.charAt(0))?.filter((entry) => entry.key.startsWith(key)) ?? [];
+    // One letter or syllable begins too many stations for any to be a fair guess.
+    const lightest = /^([a-zぁ-ゖ]|[a-z][aiueo])$/.test(key) ? WEIGHTS.city : 0;
+    const entries = this.byInitial.get(key.charAt(0)) ?? [];
+    return entries.filter((entry) =>
+      entry.weight >= lightest ? entry.key.startsWith(key) : entry.key === key,
+    );
   }
 
   containing(key: string): Entry[] {
-    const found: Entry[] = [];
-    for (const entries of this.byInitial.values()) {
-      for (const entry of entries) if (entry.key.includes(key)) found.push(entry);
+    if (!this.allKeys) {
+      const entries = [...this.byInitial.values()].flat();
+      this.allKeys = new JoinedTexts(
+        entries,
+        entries.map((entry) => entry.key),
+      );
     }
-    return found;
+    return this.allKeys.holding(key, MOST_INNER_MATCHES);
   }
 }
 

@@ -15,6 +15,8 @@ export interface Match {
 
 const WHOLE_NAME = 40;
 const AS_SPELLED = 3;
+/** し sounds like しい, but is far more often the start of something else. */
+const ONLY_BY_SOUND = -WHOLE_NAME;
 const INSIDE_A_NAME = -20;
 const MOST_WORDS = 4;
 const PHONETIC = /^[a-zぁ-ゖー]+$/;
@@ -40,7 +42,9 @@ function townMatches({ municipalities }: AreaTable, towns: Town[], score: (town:
 
 function byName(table: AreaTable, text: string): Match[] {
   const key = placeKey(
-    text.replace(/(?<=\S)[\s-]*(station|sta\.?)$/i, 'eki').replace(/(?<=\S)[\s-]+ward$/i, 'ku'),
+    text
+      .replace(/(?<=\S)[\s-]+(st|sta\.?|stat|stati|statio|station)$/i, 'eki')
+      .replace(/(?<=\S)[\s-]+ward$/i, 'ku'),
   );
   if (!key) return [];
   const { landmarks, towns } = table;
@@ -49,7 +53,7 @@ function byName(table: AreaTable, text: string): Match[] {
   const matches = [
     ...(kana ? scored(landmarks.startingWith(key), key, AS_SPELLED) : []),
     ...(kana ? townMatches(table, towns.startingWith(key), (town) => fit(key, town.key)) : []),
-    ...(sound ? scored(landmarks.startingWith(sound), sound) : []),
+    ...(sound ? scored(landmarks.startingWith(sound), sound, key.length === 1 ? ONLY_BY_SOUND : 0) : []),
     ...(sound ? townMatches(table, towns.soundingLike(sound), (town) => fit(sound, town.sound!)) : []),
   ];
   const part = sound || key;

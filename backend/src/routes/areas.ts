@@ -18,7 +18,7 @@ export const areasFeature: Feature = ({ settings, filesDir, catalogue, logger, n
   async function prepare() {
     if (now() - startedMs < QUIET_START_MS || preparedVersion === catalogue.version) return;
     preparedVersion = catalogue.version;
-    await prepareNames(catalogue.tree.listings);
+    await prepareNames(catalogue);
     if (isQuickToLoad(settings.dataDir, filesDir)) await loadTable();
   }
 
