@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { badInput } from '../errors';
 import { RawJson } from '../routes/route';
 import { findNearest, type Rank } from '../search/find-nearest';
+import { treeForName } from '../search/name-match';
 import { criteriaOf, Sieve } from '../search/sieve';
 
 /** A cursor keeps the first page's centre, so that a phone that drifts sees each cafe once. */
@@ -63,7 +64,7 @@ export function nearbyPage(
 ): RawJson {
   const { centre, after } = query.cursor ? readCursor(query.cursor) : { centre: query, after: undefined };
   const sieve = new Sieve(criteriaOf(query, now()));
-  const hits = findNearest(catalogue.tree, centre, sieve, { limit: query.limit + 1, after });
+  const hits = findNearest(treeForName(catalogue, query.q), centre, sieve, { limit: query.limit + 1, after });
   const page = hits.slice(0, query.limit);
   const nextCursor = hits.length > page.length ? writeCursor(centre, page.at(-1)!) : null;
   return writePage(

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
   },
   tab: { minHeight: 52, alignItems: 'center', borderRadius: RADIUS.tab },
-  barTab: { flexGrow: 1, flexShrink: 1, minWidth: 56, justifyContent: 'center', paddingHorizontal: SPACE.xs },
+  barTab: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.xs },
   barLabel: { fontSize: 11 },
   railTab: { flexDirection: 'row', gap: SPACE.md, paddingHorizontal: SPACE.md },
 });
