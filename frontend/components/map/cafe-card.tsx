@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import type { Point } from '@cafe-finder/domain/geo';
-import type { Cafe } from '@cafe-finder/domain/schemas/cafe';
 import { CafeRow } from '@/components/cafe/cafe-row';
 import { Badge } from '@/components/ui/badge';
 import { Button, IconButton } from '@/components/ui/button';
@@ -15,10 +14,12 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { useOpenCafe } from '@/hooks/use-open-cafe';
 import { usePalette } from '@/hooks/use-palette';
 import { openDirections } from '@/services/directions';
+import { useSearch } from '@/stores/search';
 import { choose, closeCard, type CafePoint } from './map-store';
 import { useBackCloses } from './use-back-closes';
 import { useDeck } from './use-deck';
 import { measuredFrom } from './use-map-queries';
+import { useStableHandler } from './use-stable-handler';
 
 const SWIPE_DP = 56;
 const ENTERS_FROM_DP = 120;
@@ -30,7 +31,7 @@ interface CafeCardProps {
   step: number;
   origin: Point;
   /** Tells which cafe is on show, and how much of the map the card covers. */
-  onShow: (cafe: Cafe | CafePoint, height: number) => void;
+  onShow: (cafe: CafePoint, height: number) => void;
 }
 
 export function CafeCard({ first, step, origin, onShow }: CafeCardProps) {
@@ -38,6 +39,7 @@ export function CafeCard({ first, step, origin, onShow }: CafeCardProps) {
   const palette = usePalette();
   const openCafe = useOpenCafe();
   const { cafe, at, last, error, retry } = useDeck(first, step);
+  const unknownOf = useSearch(({ match, filters }) => (match === 'unconfirmed' ? filters : undefined));
   const shown = cafe ?? first;
   const [height, setHeight] = useState(170);
   const x = useSharedValue(0);
@@ -49,7 +51,8 @@ export function CafeCard({ first, step, origin, onShow }: CafeCardProps) {
 
   useBackCloses(closeCard);
   useEffect(() => y.set(withTiming(0, SETTLE)), [y]);
-  useEffect(() => onShow(shown, height), [onShow, shown, height]);
+  const show = useStableHandler(onShow);
+  useEffect(() => show(shown, height), [show, shown, height]);
 
   const turn = (by: number) => {
     if (at + by >= 0 && at + by <= last) {
@@ -88,7 +91,11 @@ export function CafeCard({ first, step, origin, onShow }: CafeCardProps) {
       >
         {cafe?.positionRough && <Badge tone="warn" icon="help-circle-outline" label={t('rough')} />}
         {cafe ? (
-          <CafeRow cafe={measuredFrom(origin, cafe)} onPress={unlessDragged(() => openCafe(cafe))} />
+          <CafeRow
+            unknownOf={unknownOf}
+            cafe={measuredFrom(origin, cafe)}
+            onPress={unlessDragged(() => openCafe(cafe))}
+          />
         ) : (
           <Card style={styles.waiting}>
             <Txt size="strong">{first.name}</Txt>

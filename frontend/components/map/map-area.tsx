@@ -70,7 +70,7 @@ export function MapArea({ cameras: { target, view, searched } }: MapAreaProps) {
   const [size, setSize] = useState<Size>({ width: 390, height: 560 });
   const [unavailable, setUnavailable] = useState<Unavailable>();
   const [spot, setSpot] = useState<Cluster | null>(null);
-  const [onCard, setOnCard] = useState<Cafe | CafePoint | null>(null);
+  const [onCard, setOnCard] = useState<CafePoint | null>(null);
   const [hoveredRow, setHoveredRow] = useState<Cafe | null>(null);
   const [hoveredPin, setHoveredPin] = useState<Pin | null>(null);
 
@@ -86,7 +86,7 @@ export function MapArea({ cameras: { target, view, searched } }: MapAreaProps) {
     if (marker.oneSpot) return setSpot(marker);
     goTo(cameraFitting(marker.bbox as Box, size, MARGIN, ZOOM.street + 1));
   };
-  const show = (cafe: Cafe | CafePoint, cardHeight: number) => {
+  const show = (cafe: CafePoint, cardHeight: number) => {
     setOnCard(cafe);
     const now = useMapState.getState().cameras?.view;
     const revealing = now && cameraRevealing(cafe, now, size, cardHeight + CREDITS_HEIGHT);
@@ -99,7 +99,7 @@ export function MapArea({ cameras: { target, view, searched } }: MapAreaProps) {
     (cafe): MapMarker[] => {
       if (!cafe) return [];
       const listed = markers.find((marker) => marker.type === 'cafe' && marker.id === cafe.id);
-      return [listed ?? { ...cafe, type: 'cafe', open: 'hours' in cafe ? isOpenFor(cafe, atMs) : null }];
+      return [listed ?? ('type' in cafe ? cafe : { ...cafe, type: 'cafe', open: isOpenFor(cafe, atMs) })];
     },
   );
   const pins = keepNamesWithRoom(

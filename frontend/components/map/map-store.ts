@@ -1,8 +1,11 @@
 import { create } from 'zustand';
 import { distanceM, type Point } from '@cafe-finder/domain/geo';
+import type { Cafe } from '@cafe-finder/domain/schemas/cafe';
+import type { MapMarker } from '@cafe-finder/domain/schemas/map';
 import { cameraAt, ZOOM, type Camera } from './camera';
 
-export type CafePoint = Point & { id: string; name: string };
+/** A cafe, or as much of one as its pin knows. */
+export type CafePoint = Cafe | Extract<MapMarker, { type: 'cafe' }>;
 
 interface MapState {
   /** Where the app last sent the view, where it is now, and where the pins are for. Null until there is a place to show. */

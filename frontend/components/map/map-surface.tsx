@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { Fragment, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Fragment, useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline, type MapMarkerProps, type Region } from 'react-native-maps';
 import type { Point } from '@cafe-finder/domain/geo';
@@ -7,6 +7,7 @@ import { usePalette, useScheme } from '@/hooks/use-palette';
 import { boxOf, cameraFitting, type Camera, type Size } from './camera';
 import { NAME_BOX, nameDrop, PinName, PinShape } from './pin-shape';
 import { MOVE_MS, stackOrder, type SurfaceProps } from './surface';
+import { useStableHandler } from './use-stable-handler';
 
 const MIDDLE = { x: 0.5, y: 0.5 };
 const DRAWN_AFTER_MS = 400;
@@ -44,13 +45,13 @@ function PhoneMap({ target, size, pins, line, still, onMove, onBackgroundPress }
   const map = useRef<MapView>(null);
   const [initialRegion] = useState(() => toRegion(target, size));
   const [ready, setReady] = useState(false);
-  const goTo = useEffectEvent(async (camera: Camera) => {
+  const goTo = useStableHandler(async (camera: Camera) => {
     const jumps = still || (await AccessibilityInfo.isReduceMotionEnabled());
     map.current?.animateToRegion(toRegion(camera, size), jumps ? 1 : MOVE_MS);
   });
   useEffect(() => {
     if (ready) void goTo(target);
-  }, [ready, target]);
+  }, [ready, target, goTo]);
 
   return (
     <MapView

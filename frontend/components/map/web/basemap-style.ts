@@ -61,7 +61,14 @@ function groundLayers(source: string, scheme: Scheme): LayerSpecification[] {
 /** With no `glyphs` address, MapLibre letters labels in the browser's own fonts. */
 function lettering(scheme: Scheme, language: Language, size: number, ink: 'muted' | 'text' = 'muted') {
   const own: ExpressionSpecification = ['get', 'name'];
-  const name: ExpressionSpecification = language === 'ja' ? own : ['coalesce', ['get', 'name:en'], own];
+  // The file's Latin names are machine-romanised, so they stand with the Japanese and only on the main labels.
+  const both: ExpressionSpecification = [
+    'case',
+    ['has', 'name:latin'],
+    ['concat', ['get', 'name:latin'], '\n', own],
+    own,
+  ];
+  const name: ExpressionSpecification = language === 'en' && ink === 'text' ? both : own;
   return {
     type: 'symbol' as const,
     layout: { 'text-field': name, 'text-size': size, 'text-font': ['sans-serif'], 'text-padding': 14 },
@@ -160,7 +167,7 @@ export function streetStyle(scheme: Scheme, language: Language): StyleSpecificat
 export function coastStyle(scheme: Scheme, language: Language): StyleSpecification {
   const features = PREFECTURES.map(({ name, latin, lat, lng }) => ({
     type: 'Feature' as const,
-    properties: { name, 'name:en': latin },
+    properties: { name, 'name:latin': latin },
     geometry: { type: 'Point' as const, coordinates: [lng, lat] },
   }));
   return {

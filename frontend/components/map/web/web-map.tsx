@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { addProtocol, Map as LibreMap, setWorkerUrl, type StyleSpecification } from 'maplibre-gl';
 import { Protocol } from 'pmtiles';
-import { useEffect, useEffectEvent, useRef, useState, type CSSProperties } from 'react';
+import { useEffect, useRef, useState, type CSSProperties } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Point } from '@cafe-finder/domain/geo';
 import type { Basemap } from '@cafe-finder/domain/schemas/map';
@@ -10,6 +10,7 @@ import { usePalette, useScheme } from '@/hooks/use-palette';
 import { api } from '@/services/api';
 import { cameraAt, ZOOM, type Camera } from '../camera';
 import { MOVE_MS, type SurfaceProps } from '../surface';
+import { useStableHandler } from '../use-stable-handler';
 import { coastStyle, streetStyle } from './basemap-style';
 import { WebPin } from './web-pin';
 
@@ -89,11 +90,11 @@ export function WebMap(props: SurfaceProps) {
     staleTime: Infinity,
   }).data;
 
-  const moved = useEffectEvent((on: LibreMap) =>
+  const moved = useStableHandler((on: LibreMap) =>
     props.onMove?.(cameraAt(on.getCenter(), on.getZoom() + ZOOM_SHIFT)),
   );
-  const pressedBackground = useEffectEvent(() => props.onBackgroundPress?.());
-  const open = useEffectEvent(() => {
+  const pressedBackground = useStableHandler(() => props.onBackgroundPress?.());
+  const open = useStableHandler(() => {
     const created = createMap(container.current!, target, still, t('region'));
     if (!created) props.onUnavailable('cannotDraw');
     setMap(created);
@@ -108,7 +109,7 @@ export function WebMap(props: SurfaceProps) {
       ({ originalEvent }) => originalEvent.target === created.getCanvas() && pressedBackground(),
     );
     return () => created?.remove();
-  }, []);
+  }, [open, moved, pressedBackground]);
 
   useEffect(() => {
     map?.easeTo({ ...toView(target), duration: still ? 0 : MOVE_MS });
