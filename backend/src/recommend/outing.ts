@@ -30,7 +30,7 @@ export class Outing {
   private readonly minutesLeft = new Map<Cafe, number>();
 
   constructor(
-    private readonly tree: Branch,
+    readonly tree: Branch,
     readonly centre: Point,
     readonly atMs: number,
     readonly taste: Taste,

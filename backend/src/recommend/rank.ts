@@ -38,7 +38,7 @@ function oneBranchPerChain(cafes: Cafe[]): Cafe[] {
   );
 }
 
-const usualReach = ({ radiusM }: Outing) =>
+export const usualReach = ({ radiusM }: Outing) =>
   [radiusM, Math.max(radiusM, Math.min(radiusM * WIDENING, WIDEN_UP_TO_M))] as const;
 
 /** A section's cafes, best first, from the `depth` nearest that each of its searches finds. */

@@ -87,7 +87,7 @@ describe('sections', () => {
     expect(asking([north('far', 15_000)])()).toMatchObject({
       radiusM: 20_000,
       pick: null,
-      pickChoices: 0,
+      pickChoices: 'none',
       sections: [{ id: 'nearest', cafes: [{ id: 'far', reasons: ['distance'] }] }],
     });
   });

@@ -63,8 +63,8 @@ class Page {
 function answerMood(page: Page, mood: Mood, outing: Outing): number {
   const id = MOOD_SECTIONS[mood];
   if (id === 'hopping') {
-    page.add({ id, radiusM: outing.radiusM, cafes: planWalk(outing) });
-    return outing.radiusM;
+    page.add(planWalk(outing));
+    return page.radiusM;
   }
   const shown = page.fill(SECTIONS[id], MOOD_DEPTH);
   const { radiusM } = page;

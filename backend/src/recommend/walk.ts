@@ -3,15 +3,17 @@ import { MINUTE_MS } from '@cafe-finder/domain/hours/japan-time';
 import { isOpenFor } from '@cafe-finder/domain/hours/open-status';
 import { STOP_MIN } from '@cafe-finder/domain/recommendations';
 import type { Cafe } from '@cafe-finder/domain/schemas/cafe';
-import type { RecommendedCafe } from '@cafe-finder/domain/schemas/recommendations';
+import type { RecommendedCafe, RecommendedSection } from '@cafe-finder/domain/schemas/recommendations';
 import { character } from './merit';
-import { hasSeats, type Outing } from './outing';
+import { hasSeats, roundRadius, type Outing } from './outing';
+import { usualReach } from './rank';
 import { explain, WALKABLE_M } from './reasons';
 import { hasVisited } from './taste';
 
 const POOL_SIZE = 30;
 const MIN_STOPS = 3;
 const MAX_STOPS = 4;
+const TRIES_FOR_A_FOURTH = 5;
 const LONGEST_LEG_M = 1300;
 /** Two records closer than this may be one cafe under two spellings. */
 const SAME_DOOR_M = 40;
@@ -84,12 +86,14 @@ function toStopCard({ cafe, travelMin, arriveMs }: Stop, outing: Outing): Recomm
   return { ...card, stop: { travelMin, arriveAt: new Date(arriveMs).toISOString() } };
 }
 
-/** Three or four different cafes in their quickest order; none where no such walk is to be had. */
-export function planWalk(outing: Outing): RecommendedCafe[] {
+/** The longest walk from any of the best few first stops, in its quickest order. */
+function walkWithin(radiusM: number, outing: Outing): Stop[] {
   const test = (cafe: Cafe) => hasSeats(cafe) && !cafe.positionRough;
   const pool = (['confirmed', 'unconfirmed'] as const).flatMap((match) =>
-    outing.find({ filters: ['openNow'], match, test }, outing.radiusM, POOL_SIZE),
+    outing.find({ filters: ['openNow'], match, test }, radiusM, POOL_SIZE),
   );
+  let longest: Stop[] = [];
+  let tries = 0;
   for (const first of nextStops(pool, [], outing)) {
     const walk = [first];
     while (walk.length < MAX_STOPS) {
@@ -97,14 +101,22 @@ export function planWalk(outing: Outing): RecommendedCafe[] {
       if (!stop) break;
       walk.push(stop);
     }
-    if (walk.length < MIN_STOPS) continue;
-    return orders(
-      walk.map((stop) => stop.cafe),
-      [],
-      outing,
-    )
-      .reduce((best, order) => (order.at(-1)!.arriveMs < best.at(-1)!.arriveMs ? order : best), walk)
-      .map((stop) => toStopCard(stop, outing));
+    if (walk.length > longest.length) longest = walk;
+    if (longest.length === MAX_STOPS || (longest.length >= MIN_STOPS && ++tries > TRIES_FOR_A_FOURTH)) break;
   }
-  return [];
+  if (longest.length < MIN_STOPS) return [];
+  return orders(
+    longest.map((stop) => stop.cafe),
+    [],
+    outing,
+  ).reduce((best, order) => (order.at(-1)!.arriveMs < best.at(-1)!.arriveMs ? order : best), longest);
+}
+
+/** Three or four different cafes; none where no such walk is to be had, even farther out. */
+export function planWalk(outing: Outing): RecommendedSection {
+  const [fromM, toM] = usualReach(outing);
+  let radiusM = fromM;
+  let walk = walkWithin(radiusM, outing);
+  while (walk.length === 0 && radiusM < toM) walk = walkWithin((radiusM = roundRadius(radiusM + 1)), outing);
+  return { id: 'hopping', radiusM, cafes: walk.map((stop) => toStopCard(stop, outing)) };
 }

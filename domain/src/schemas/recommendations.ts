@@ -52,7 +52,9 @@ export const recommendationsSchema = z.object({
   radiusM: z.int().describe('How far the page looked'),
   sections: z.array(sectionSchema),
   pick: recommendedCafeSchema.nullable(),
-  pickChoices: z.int().describe("The cafes with seats within 5 km. A mood's own sections may hold them all"),
+  pickChoices: z
+    .enum(['none', 'shownAbove', 'one', 'several'])
+    .describe("What lies within 5 km to pick from. `shownAbove`: the mood's own sections hold it all"),
 });
 
 export const sectionPageSchema = sectionSchema.extend({ nextCursor: z.string().nullable() });

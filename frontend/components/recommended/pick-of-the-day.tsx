@@ -18,7 +18,8 @@ interface PickProps extends Pick<Recommendations, 'pick' | 'pickChoices'> {
 export function PickOfTheDay({ pick, pickChoices, onAnother }: PickProps) {
   const { t } = useTranslation('recommended');
   const palette = usePalette();
-  if (pickChoices === 0) return <Notice icon="shuffle" text={t('pick.none', kilometres(PICK_RADIUS_M))} />;
+  if (pickChoices === 'none')
+    return <Notice icon="shuffle" text={t('pick.none', kilometres(PICK_RADIUS_M))} />;
   if (!pick) return null;
   return (
     <View testID="pick" style={[styles.pick, { backgroundColor: palette.tintFill }]}>
@@ -26,7 +27,7 @@ export function PickOfTheDay({ pick, pickChoices, onAnother }: PickProps) {
         <Txt size="section" color="onTintFill" style={styles.title}>
           {t('pick.title')}
         </Txt>
-        {pickChoices > 1 && (
+        {pickChoices === 'several' && (
           <Button
             look="secondary"
             icon="shuffle"
