@@ -4,7 +4,6 @@ export const nearby = messages({
   en: {
     filters: 'Filters',
     clear: 'Clear',
-    clearCount: 'Clear {{chips}}',
     clearFilters: 'Clear filters',
     openThen: 'Open then',
     refresh: 'Refresh',
@@ -33,7 +32,7 @@ export const nearby = messages({
       close_other: '{{shown}} cafes within 1 km may match, but are not confirmed.',
       nearer: 'A cafe {{distance}} away may match, but is not confirmed.',
       show: 'Show',
-      viewing: 'Not confirmed: these cafes may match. What is unknown is marked.',
+      viewing: 'These may match, but are not confirmed.',
       back: 'Show confirmed',
     },
     time: {
@@ -96,7 +95,6 @@ export const nearby = messages({
   ja: {
     filters: '絞り込み',
     clear: '解除',
-    clearCount: '解除 {{chips}}',
     clearFilters: '絞り込みを解除',
     openThen: '指定時刻に営業',
     refresh: '更新',
@@ -122,7 +120,7 @@ export const nearby = messages({
       close_other: '1 km以内に、条件に合うか未確認のカフェがあります（{{shown}}件）。',
       nearer: '{{distance}}先に、条件に合うか未確認のカフェがあります。',
       show: '表示',
-      viewing: '条件に合うか未確認のカフェです。不明な項目には印が付いています。',
+      viewing: '条件に合うか未確認のカフェです。',
       back: '確認済みに戻る',
     },
     time: {
@@ -132,7 +130,7 @@ export const nearby = messages({
       now: '今から',
       today: '今日',
       tomorrow: '明日',
-      date: '{{month}}/{{date}}（{{weekday}}）',
+      date: '{{month}}/{{date}} {{weekday}}',
       clock: '時刻（日本時間）',
       stay: '滞在時間',
       anyStay: '指定なし',

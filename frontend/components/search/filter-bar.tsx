@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { FILTER_IDS } from '@cafe-finder/domain/filters';
 import { FacilityIcon } from '@/components/cafe/facility-icon';
+import { joinParts } from '@/components/cafe/place-text';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
+import { Txt } from '@/components/ui/txt';
 import { SPACE } from '@/constants/theme';
 import { useFilterLabel } from '@/hooks/use-filter-label';
-import { usePalette } from '@/hooks/use-palette';
 import { useSearchInAddress } from '@/hooks/use-search-in-address';
 import { useWide } from '@/hooks/use-wide';
 import { clearFilters, switchFilter, useSearch } from '@/stores/search';
@@ -17,7 +18,6 @@ export function FilterBar() {
   useSearchInAddress();
   const { t } = useTranslation('nearby');
   const labelOf = useFilterLabel();
-  const palette = usePalette();
   const wide = useWide();
   const filters = useSearch((search) => search.filters);
   const timed = useSearch((search) => search.atMs !== null);
@@ -40,41 +40,42 @@ export function FilterBar() {
     </>
   );
   const clear = (filters.length > 0 || timed) && (
-    <Button
-      look="plain"
-      label={filters.length > 0 ? t('clearCount', { chips: filters.length }) : t('clear')}
-      aria-label={t('clearFilters')}
-      onPress={clearFilters}
-    />
+    <Button look="plain" label={t('clear')} aria-label={t('clearFilters')} onPress={clearFilters} />
   );
 
+  if (wide)
+    return (
+      <View role="group" aria-label={t('filters')} style={[styles.chips, styles.wrap]}>
+        {chips}
+        {clear}
+      </View>
+    );
   return (
-    <View role="group" aria-label={t('filters')} style={wide ? [styles.chips, styles.wrap] : styles.bar}>
-      {wide ? (
-        <>
-          {chips}
+    <View role="group" aria-label={t('filters')}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {chips}
+      </ScrollView>
+      {clear && (
+        <View style={styles.summary}>
+          <Txt size="dense" weight="semibold" color="muted" numberOfLines={2} style={styles.chosen}>
+            {joinParts(...filters.map(labelOf))}
+          </Txt>
           {clear}
-        </>
-      ) : (
-        <>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.chips}
-          >
-            {chips}
-          </ScrollView>
-          {clear && <View style={[styles.pinned, { borderColor: palette.border }]}>{clear}</View>}
-        </>
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center' },
   chips: { flexDirection: 'row', columnGap: SPACE.xs, paddingHorizontal: SPACE.page },
   wrap: { flexWrap: 'wrap' },
-  pinned: { borderLeftWidth: 1 },
+  // Chips that are on may be scrolled out of sight, so a line below names them.
+  summary: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.page, paddingRight: 4 },
+  chosen: { flex: 1 },
 });

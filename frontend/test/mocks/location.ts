@@ -1,6 +1,5 @@
 import type { Point } from '@cafe-finder/domain/geo';
 import { SHIBUYA } from '../../../backend/test/cafes';
-import './time-picker';
 
 const usualDevice = () => ({
   permission: { status: 'granted', granted: true, canAskAgain: true } as object,
