@@ -13,7 +13,7 @@ export const search = messages({
     unknownCode: 'There is no postal code {{code}} in our list. Check the digits, or type a place name.',
     partialCode: 'A postal code has 7 digits, such as 150-0001.',
     near: 'Near {{place}}',
-    nearRough: 'Near {{place}}. This centre is rough: a station gives better distances.',
+    nearRough: 'Near {{place}}. This centre is rough.',
     myPosition: 'Use my location',
     kind: {
       prefecture: 'Prefecture',
@@ -37,7 +37,7 @@ export const search = messages({
     unknownCode: '郵便番号 {{code}} は見つかりませんでした。番号をご確認いただくか、地名を入力してください。',
     partialCode: '郵便番号は7桁で入力してください（例：150-0001）。',
     near: '{{place}}の周辺',
-    nearRough: '{{place}}の周辺（おおよその位置）。駅名で探すと距離がより正確になります。',
+    nearRough: '{{place}}の周辺（おおよその位置）',
     myPosition: '現在地に戻す',
     kind: {
       prefecture: '都道府県',

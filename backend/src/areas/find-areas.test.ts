@@ -140,6 +140,12 @@ describe('with no area files', () => {
 
 describeWithData('areas/towns.csv', 'with the real area files', () => {
   const find = withTable(() => REAL_DATA_DIR);
+
+  test('the nearest of hundreds of namesakes comes first', () => {
+    const town = find('本町', { lat: 32.75, lng: 129.87 }).find(({ kind }) => kind === 'town');
+    expect(town?.within).toMatch(/^長崎県/);
+  });
+
   searchCases(find);
 
   test(

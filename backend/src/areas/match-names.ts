@@ -8,7 +8,7 @@ import { inside, municipalityId } from './municipalities';
 import { placeKey, townKey } from './place-keys';
 import type { Town } from './towns';
 
-export interface Match {
+interface Match {
   area: Area;
   score: number;
 }

@@ -8,6 +8,7 @@ import { buildTowns, TOWNS_SCHEMA } from './build-towns';
 /** Raise it when the table or its keys change, so that cached tables are built again. */
 const FORMAT = 1;
 const MOST_ROWS = 60;
+const NO_LIMIT = -1;
 const AFTER_ANY = '\u{10ffff}';
 
 export interface Town extends Point {
@@ -21,18 +22,20 @@ export interface Town extends Point {
 /** The towns stay on disk: there are too many to keep in memory. */
 export class Towns {
   private readonly byKey;
+  private readonly namesakes;
   private readonly bySound;
   private readonly inMunicipality;
   private readonly inCity;
   private readonly exactly;
 
   constructor(db: Sqlite.Database) {
-    const select = (where: string) =>
+    const select = (where: string, limit = MOST_ROWS) =>
       db.prepare<string[], Town>(
         `SELECT municipality, key, name, latin, sound, round(lat / points, 6) AS lat, round(lng / points, 6) AS lng
-         FROM towns ${where} LIMIT ${MOST_ROWS}`,
+         FROM towns ${where} LIMIT ${limit}`,
       );
     this.byKey = select('WHERE NOT block AND key BETWEEN ? AND ? ORDER BY key');
+    this.namesakes = select('WHERE NOT block AND key = ?', NO_LIMIT);
     this.bySound = select('WHERE sound BETWEEN ? AND ? ORDER BY sound');
     this.inMunicipality = select('WHERE municipality = ? AND key BETWEEN ? AND ? ORDER BY key');
     this.inCity = select(
@@ -42,7 +45,9 @@ export class Towns {
   }
 
   startingWith(key: string): Town[] {
-    return this.byKey.all(key, key + AFTER_ANY);
+    const towns = this.byKey.all(key, key + AFTER_ANY);
+    // Hundreds of towns are called 本町, and the nearest must be among those ranked.
+    return towns[MOST_ROWS - 1]?.key === key ? this.namesakes.all(key) : towns;
   }
 
   soundingLike(sound: string): Town[] {
