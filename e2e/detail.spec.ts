@@ -41,6 +41,7 @@ test('a link opens the cafe, whose status follows the clock and whose address an
   const clipboard = () => page.evaluate('navigator.clipboard.readText()');
   await page.getByRole('button', { name: 'Copy address' }).click();
   await expect.poll(clipboard).toBe(ADDRESS);
+  await expect(page.getByText('Address copied')).toBeVisible();
   await page.evaluate('navigator.share = undefined');
   await page.getByRole('button', { name: 'Share' }).click();
   await expect.poll(clipboard).toBe(`${backend.url}/cafe/hoshi`);
@@ -65,6 +66,18 @@ test.describe('on a wide, dark screen', () => {
     await page.keyboard.press('Escape');
     await expect(panel).toBeHidden();
     await expect(row).toBeFocused();
+  });
+});
+
+test.describe('on the real catalogue', () => {
+  test.use({ catalogue: 'real' });
+
+  test('the detail credits OpenStreetMap and leads to the licences', async ({ page }) => {
+    await page.goto('/');
+    await page.getByTestId('cafe-row').first().click();
+    await expect(page.getByTestId('cafe-detail')).toContainText('© OpenStreetMap contributors');
+    await page.getByRole('link', { name: 'Data and licences' }).click();
+    await expect(page.getByText(/ODbL/).first()).toBeVisible();
   });
 });
 

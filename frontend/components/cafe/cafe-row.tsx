@@ -10,7 +10,7 @@ import { useLanguage } from '@/hooks/use-language';
 import { usePalette } from '@/hooks/use-palette';
 import { CafeTile } from './cafe-tile';
 import { FacilityIcons } from './facility-icons';
-import { distanceText, joinParts, stationText, walkTo } from './place-text';
+import { distanceText, englishName, joinParts, stationText, walkTo } from './place-text';
 import { StatusBadge } from './status-badge';
 
 interface CafeRowProps extends Pick<TouchableProps, 'onHoverIn' | 'onHoverOut'> {
@@ -28,9 +28,10 @@ export function CafeRow({ cafe, unknownOf, selected, onPress, ...hover }: CafeRo
   const palette = usePalette();
   const card = useCardStyle();
   const walkMin = walkTo(cafe, cafe.distanceM);
+  const english = language === 'en' && englishName(cafe);
   const about = joinParts(
     cafe.kind !== 'cafe' && t(`kind.${cafe.kind}`),
-    stationText(cafe, t, language) ?? cafe.municipality,
+    stationText(cafe, t, language, true) ?? cafe.municipality,
     cafe.floor,
     cafe.mayHaveNoSeats && t('mayHaveNoSeats'),
   );
@@ -48,9 +49,9 @@ export function CafeRow({ cafe, unknownOf, selected, onPress, ...hover }: CafeRo
             <Txt testID="cafe-name" size="strong" numberOfLines={2} style={styles.name}>
               {cafe.name}
             </Txt>
-            {language === 'en' && cafe.nameEn && cafe.nameEn !== cafe.name && (
+            {english && (
               <Txt size="dense" numberOfLines={1}>
-                {cafe.nameEn}
+                {english}
               </Txt>
             )}
             {about !== '' && (

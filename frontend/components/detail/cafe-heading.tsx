@@ -5,7 +5,7 @@ import { calendarDate, clockTime, japanDay, minuteOfDay } from '@cafe-finder/dom
 import { romanise } from '@cafe-finder/domain/romanise';
 import type { Cafe } from '@cafe-finder/domain/schemas/cafe';
 import { CafeTile } from '@/components/cafe/cafe-tile';
-import { distanceText, joinParts, walkTo } from '@/components/cafe/place-text';
+import { distanceText, englishName, isJapanese, joinParts, walkTo } from '@/components/cafe/place-text';
 import { StatusBadge } from '@/components/cafe/status-badge';
 import { Badge } from '@/components/ui/badge';
 import { Txt } from '@/components/ui/txt';
@@ -16,12 +16,12 @@ import type { Language } from '@/i18n';
 import { useSearch } from '@/stores/search';
 import { formatMonthDay } from '@/utils/format-date';
 
-const KANA_OR_KANJI = /[\u3040-\u9fff]/;
-
 /** The name as its reader can say it, from a known reading only. */
-function readingOf({ name, nameKana, nameEn }: Cafe, language: Language): string {
-  const latin = nameEn ?? (nameKana && KANA_OR_KANJI.test(name) ? romanise(nameKana) : '');
-  return joinParts(language === 'ja' && nameKana !== name && nameKana, latin !== name && latin);
+function readingOf(cafe: Cafe, language: Language): string {
+  const { name, nameKana } = cafe;
+  const reading = isJapanese(name) && nameKana;
+  if (language === 'ja') return joinParts(reading !== name && reading, englishName(cafe));
+  return joinParts(englishName(cafe), reading && !cafe.nameEn && romanise(reading));
 }
 
 function ChosenTime() {

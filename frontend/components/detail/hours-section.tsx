@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
     borderRadius: RADIUS.badge,
   },
-  weekday: { minWidth: 36 },
+  weekday: { minWidth: 36, flexShrink: 0 },
   ruleLabel: { maxWidth: '50%' },
   fill: { flex: 1 },
   value: { textAlign: 'right' },
