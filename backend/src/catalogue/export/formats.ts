@@ -3,37 +3,37 @@ import type { Cafe } from '@cafe-finder/domain/schemas/cafe';
 import type { Credit } from '@cafe-finder/domain/schemas/credits';
 import { scheduleSchema } from '@cafe-finder/domain/schemas/hours';
 import { OWN_FIELDS, type OwnField } from '../sources/own-fields';
-import { LIST_SEPARATOR } from '../sources/own-values';
+import { LIST_SEPARATOR, meansUnknown } from '../sources/own-values';
 import { guardFormula } from './formula-guard';
 import { hoursText } from './hours-text';
 
 /** Gives a file's text piece by piece. */
 type Format = (cafes: Cafe[], credits: Credit[]) => Iterable<string>;
 
-/** Opens every exported GeoJSON file, which is how an import tells it from OpenStreetMap's. */
-export const GEOJSON_MARK = '"generator":"cafe-finder"';
-
 function* jsonLines(cafes: Cafe[]) {
   for (const cafe of cafes) yield `${JSON.stringify(cafe)}\n`;
 }
 
 function* geoJson(cafes: Cafe[], credits: Credit[]) {
-  yield `{"type":"FeatureCollection",${GEOJSON_MARK},"credits":${JSON.stringify(credits)},"features":[`;
+  yield '{"type":"FeatureCollection","features":[';
   for (const [at, { lat, lng, ...properties }] of cafes.entries()) {
     const geometry = { type: 'Point', coordinates: [lng, lat] };
     yield `${at > 0 ? ',' : ''}\n${JSON.stringify({ type: 'Feature', id: properties.id, geometry, properties })}`;
   }
-  yield '\n]}\n';
+  // The credits come last, since an import knows this format by the first cafe's fields.
+  yield `\n],"credits":${JSON.stringify(credits)}}\n`;
 }
 
 const INSIDE_SCHEDULE: OwnField[] = ['publicHolidayHours', 'nthHolidays', 'closedDates', 'hoursMayDiffer'];
 const CSV_COLUMNS = OWN_FIELDS.filter((field) => !INSIDE_SCHEDULE.includes(field));
 
+/** A list goes without JSON's brackets where it reads back the same. */
+const isPlainItem = (item: unknown) =>
+  typeof item !== 'string' || (/^[\p{L}\d]/u.test(item) && !LIST_SEPARATOR.test(item) && !meansUnknown(item));
+
 function cellText(value: unknown): string {
   if (typeof value !== 'object' || value === null) return String(value ?? '');
-  const isPlainList =
-    Array.isArray(value) && value.every((item) => /^\w|^\P{ASCII}/u.test(item) && !LIST_SEPARATOR.test(item));
-  return isPlainList ? value.join('; ') : JSON.stringify(value);
+  return Array.isArray(value) && value.every(isPlainItem) ? value.join('; ') : JSON.stringify(value);
 }
 
 function* csv(cafes: Cafe[]) {
