@@ -22,6 +22,7 @@ export type LeftOutReason =
   | 'not a cafe'
   | 'no name'
   | 'no position'
+  | 'no street address'
   | 'outside Japan'
   | 'staff canteen'
   | 'vending machine or shop counter'

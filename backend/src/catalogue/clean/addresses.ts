@@ -26,10 +26,11 @@ export function floorIn(text: string): string | undefined {
 export const hasHouseNumber = (address: string): boolean =>
   /\d|[一二三四五六七八九十〇]番/.test(address.replace(/\d+(?:丁目|条)/g, ''));
 
-const ROOM_NUMBER = /号室|(?:\d-\d+-|[^\d\s地番字町-] ?-?|\d )[A-Z]?(?:[1-9]|1\d)0\d号?$/;
+const ROOM_NUMBER =
+  /(?:\d-\d+-|\d.*[^\d\s地番字町の目-](?:\d-| |-)?|\d )[A-Z]?(?:[1-9]|1\d)[01]\d号?$|\d号?室/;
 const BLOCK_OF_FLATS = /マンション|ハイツ|コーポ|アパート|メゾン|レジデンス|団地|ハイム|住宅|荘/;
 
 /** Whether an address is a room in a block of flats, and not a shop on its ground floor. */
 export const isFlat = (address: string): boolean =>
-  (/\d.*\d{3}|号室/.test(address) && ROOM_NUMBER.test(address)) ||
+  ROOM_NUMBER.test(address) ||
   (BLOCK_OF_FLATS.test(address.replace(/^\D+/, '')) && floorIn(address) !== '1F');

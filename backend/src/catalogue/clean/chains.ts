@@ -7,12 +7,15 @@ const PATTERNS = CHAINS.map((chain) => ({
   unless: chain.unless ? new RegExp(toHiragana(chain.unless)) : undefined,
 }));
 
+const ANY_CHAIN = new RegExp(PATTERNS.map(({ spelling }) => spelling.source).join('|'));
+
 /** The chain that a name belongs to, and the branch that follows the chain's name. */
 export function findChain(
   name: string,
   prefectureCode: number,
 ): { chain: Chain; branch?: string } | undefined {
   const folded = foldText(name);
+  if (!ANY_CHAIN.test(folded)) return undefined;
   for (const { chain, spelling, unless } of PATTERNS) {
     const match = spelling.exec(folded);
     if (!match || unless?.test(folded) || chain.prefectureCodes?.includes(prefectureCode) === false) continue;

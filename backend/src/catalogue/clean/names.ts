@@ -1,7 +1,7 @@
 import { foldText } from '@cafe-finder/domain/japanese-text';
 
 const STORE_CODES = [
-  /\s*[([【](?:[A-Z]{1,2}-?\d{3,}|\d{5,}|(?:No\.?|店番|区画)\s?[\w-]+)[)\]】]/gi,
+  /\s*[([【](?:[A-Z]{1,2}-?\d{3,}|\d{5,}|[\w-]+区画|(?:No\.?|店番|区画)\s?[\w-]+)[)\]】]/gi,
   /(?<=店)\s*(?:[([]?[A-Z]{0,2}-?\d{3,}[)\]]?)$/,
   /\s+[A-Z]?[\d-]+区画?(?=店?$)/,
   /^\d{5,}\s+/,
@@ -23,7 +23,8 @@ export const tidy = (text: string): string =>
 export function cleanName(raw: string): string {
   const name = tidy(raw)
     .replace(/(?<=[ァ-ヶ])[-−―‐](?=[ァ-ヶ]|$)/g, 'ー')
-    .replace(/(?<=caf)\?/gi, 'é');
+    .replace(/(?<=caf)\?/gi, 'é')
+    .replace(/®/g, '');
   return tidy(STORE_CODES.reduce((rest, code) => rest.replace(code, ''), name).replace(COMPANY_FORM, ' '));
 }
 

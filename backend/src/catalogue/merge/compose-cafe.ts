@@ -1,5 +1,6 @@
 import { blankCafe } from '@cafe-finder/domain/blank-cafe';
 import { FACTS, ORIGIN_RANKING, type Fact } from '@cafe-finder/domain/facts';
+import { foldText } from '@cafe-finder/domain/japanese-text';
 import type { Cafe, Origin } from '@cafe-finder/domain/schemas/cafe';
 import { scheduleSchema } from '@cafe-finder/domain/schemas/hours';
 import type { Chain } from '../clean/chain-list';
@@ -65,6 +66,19 @@ function settleFacts(all: Claims[]): Claims {
   return { ...facts, origins };
 }
 
+/** How many characters a name may add to another before it is an owner's or a building's name as well. */
+const FULLER_BY = 8;
+
+/** The name with a branch; else the first, or a slightly fuller form of it such as 喫茶 セーヌ for セーヌ. */
+function fullestName<Named extends { name: string; branch?: string }>(named: Named[]): Named {
+  const plain = foldText(named[0]!.name);
+  const isFuller = (name: string) =>
+    name !== plain && name.includes(plain) && name.length <= plain.length + FULLER_BY;
+  return (
+    named.find(({ branch }) => branch) ?? named.find(({ name }) => isFuller(foldText(name))) ?? named[0]!
+  );
+}
+
 /** Closed when a source says so, unless that source also has the cafe open in an edition as new. */
 const isClosed = (members: DatedRecord[]) =>
   members.some(
@@ -96,8 +110,7 @@ export function composeCafe(id: string, members: DatedRecord[], geography: Geogr
       branch: cafe.branch ?? (member ? member.branch : branchOf(cafe.name)),
     };
   });
-  const { name, nameKana, branch, chain } =
-    (own ? undefined : named.find((cafe) => cafe.branch)) ?? named[0]!;
+  const { name, nameKana, branch, chain } = own ? named[0]! : fullestName(named);
   const names = own ? '' : sources.map((cafe) => cafe.name).join(' / ');
   const mayHaveNoSeats = own
     ? own.mayHaveNoSeats

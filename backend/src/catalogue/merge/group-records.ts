@@ -10,7 +10,7 @@ export interface Entry {
   cafeId?: string;
 }
 
-export interface Group<Member> {
+interface Group<Member> {
   cafeId?: string;
   members: Member[];
 }
@@ -18,15 +18,25 @@ export interface Group<Member> {
 /** A degree of longitude at Japan's northern tip, so that a search in degrees never falls short. */
 const METRES_PER_DEGREE = 77_000;
 
+/** Bands of latitude so tall that two records of one cafe lie in the same band or in neighbouring ones. */
+const bandOf = ({ record }: Candidate) =>
+  Math.floor((record.cafe.lat * METRES_PER_DEGREE) / REACH_M.roughPosition);
+
 /** Pairs of positions in `candidates` that may be one cafe, surest first. */
 function likelyPairs(candidates: Candidate[], isSettled: (position: number) => boolean) {
   const index = new KDBush(candidates.length);
   const namesakes = new Map<string, number[]>();
-  const namesOf = ({ keys }: Candidate) => (keys.chainId ? [`chain:${keys.chainId}`] : keys.cores);
+  const namesOf = ({ keys }: Candidate) =>
+    keys.chainId
+      ? [`chain:${keys.chainId}`]
+      : [...keys.cores, ...[...keys.sounds.latin, ...keys.sounds.kana].filter((sound) => sound.length >= 4)];
   candidates.forEach((candidate, position) => {
     index.add(candidate.record.cafe.lng, candidate.record.cafe.lat);
-    for (const name of namesOf(candidate))
-      namesakes.get(name)?.push(position) ?? namesakes.set(name, [position]);
+    for (const name of namesOf(candidate)) {
+      const shelf = `${bandOf(candidate)} ${name}`;
+      if (!namesakes.has(shelf)) namesakes.set(shelf, []);
+      namesakes.get(shelf)!.push(position);
+    }
   });
   index.finish();
 
@@ -35,13 +45,10 @@ function likelyPairs(candidates: Candidate[], isSettled: (position: number) => b
     if (isSettled(a)) return;
     const { lat, lng } = candidate.record.cafe;
     const others = new Set(index.within(lng, lat, REACH_M.similarName / METRES_PER_DEGREE));
+    const band = bandOf(candidate);
     for (const name of namesOf(candidate)) {
-      for (const b of namesakes.get(name)!) {
-        const other = candidates[b]!.record.cafe;
-        if (
-          Math.max(Math.abs(other.lat - lat), Math.abs(other.lng - lng)) * METRES_PER_DEGREE <=
-          REACH_M.roughPosition
-        )
+      for (const b of [band - 1, band, band + 1].flatMap((near) => namesakes.get(`${near} ${name}`) ?? [])) {
+        if (Math.abs(candidates[b]!.record.cafe.lng - lng) * METRES_PER_DEGREE <= REACH_M.roughPosition)
           others.add(b);
       }
     }

@@ -34,6 +34,8 @@ interface Business {
 
 const ROASTS = /コーヒー製造/;
 const SERVES = /飲食店|喫茶店|^$/;
+/** Not the old 喫茶店営業, which most cup vending machines hold. */
+const LICENSED_AS_CAFE = /飲食店営業\W(?:喫茶店|カフェ)/;
 const SELLS = /菓子|その他の食料・飲料販売|アイスクリーム/;
 const TRADES: [LeftOutReason, RegExp][] = [
   ['vending machine or shop counter', /自動販売機|自販機|コンビニエンス/],
@@ -56,8 +58,10 @@ function whyLeftOut({ row, name, address, trades }: Business, isChain: boolean):
   if (NO_FIXED_PLACE.test(address) || address === row.prefecture + row.city) return 'van, stall or event';
   const fixed = trades.filter((trade) => !TRADES.some(([, pattern]) => pattern.test(trade)));
   if (fixed.length === 0) return TRADES.find(([, pattern]) => pattern.test(trades[0]!))![0];
-  if (isChain || fixed.some((trade) => SERVES.test(trade))) return undefined;
-  if (isFlat(address) || !hasHouseNumber(address)) return 'home business';
+  if (isChain) return undefined;
+  if (!hasHouseNumber(address) && !address.includes(' ')) return 'no street address';
+  if (fixed.some((trade) => SERVES.test(trade))) return undefined;
+  if (isFlat(address)) return 'home business';
   return fixed.some((trade) => ROASTS.test(trade) || SELLS.test(trade))
     ? undefined
     : 'factory, office or mail order';
@@ -123,7 +127,7 @@ export async function readPermits(
     const written = row.name.normalize('NFKC');
     if (
       !namesACafe(written) &&
-      !/コーヒー製造|喫茶/.test(row.business_type) &&
+      !LICENSED_AS_CAFE.test(row.business_type) &&
       !findChain(written, prefectureCode ?? 0)
     ) {
       leaveOut('not a cafe');

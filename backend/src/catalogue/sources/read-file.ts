@@ -16,6 +16,8 @@ interface Options {
   onBytes(count: number): void;
 }
 
+const SNIFFED_BYTES = 65_536;
+
 async function readOwn(path: string, geography: Geography): Promise<Reading> {
   const cafes = await readOwnFile(path, geography);
   return {
@@ -27,12 +29,13 @@ async function readOwn(path: string, geography: Geography): Promise<Reading> {
   };
 }
 
+/** The reader of a public source, by the start of the file. Any other file is the project's own. */
 async function readerFor(path: string) {
+  const start = await text(createReadStream(path, { end: SNIFFED_BYTES }));
   const type = extname(path).toLowerCase();
-  if (type === '.json' || type === '.geojson') return readOsm;
-  if (type !== '.csv') return undefined;
-  const [header = ''] = (await text(createReadStream(path, { end: 1000 }))).split('\n');
-  return isPermitsHeader(header) ? readPermits : undefined;
+  if (type === '.csv') return isPermitsHeader(start.split('\n')[0]!) ? readPermits : undefined;
+  const isExport = type === '.geojson' && start.includes('"prefectureCode"');
+  return type.endsWith('json') && !isExport ? readOsm : undefined;
 }
 
 /** Reads one cafe file of any kind, or throws an error that names the file and its fault. */
