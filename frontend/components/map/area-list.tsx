@@ -24,7 +24,7 @@ interface AreaListProps {
 /** The cafes in the map's view, by their distance from where Nearby measures. */
 export function AreaList({ box, middle, origin, total, ...list }: AreaListProps) {
   const { t } = useTranslation('map');
-  const { data, loading } = useAreaCafes(middle);
+  const { data, loading } = useAreaCafes(boxHolds(box, origin) ? origin : middle);
   const rows = useRef<FlashListRef<NearbyCafe>>(null);
   const cafes = (data?.cafes ?? [])
     .filter((cafe) => boxHolds(box, cafe))

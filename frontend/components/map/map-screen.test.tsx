@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { BackHandler, Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import MapView from 'react-native-maps';
 import { api } from '@/services/api';
@@ -37,7 +38,12 @@ const pressButton = async (name: string | RegExp) =>
   fireEvent.press(await screen.findByRole('button', { name }));
 const onCard = async (text: string) => within(await screen.findByTestId('map-card')).findByText(text);
 const lastRegion = () => jest.mocked(MapView.prototype.animateToRegion).mock.lastCall![0];
-const swipeCard = (end: object) => act(() => fireGestureHandler(getByGestureTestId('card-swipe'), [{}, end]));
+async function swipeCard(move: object) {
+  // The gesture takes up its newest callbacks a turn after a render.
+  await act(() => new Promise((done) => setTimeout(done)));
+  const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, translationX: 0, ...move }));
+  act(() => fireGestureHandler(getByGestureTestId('card-swipe'), events));
+}
 
 async function openMap() {
   renderApp('/map');
@@ -85,12 +91,12 @@ test('a cluster of two on one latitude zooms to a box with some height', async (
 test('the card swipes to the next nearest, keeps its pin in sight, and closes', async () => {
   await openMap();
   await pressPin(HOSHI);
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Next nearest cafe' })).toBeEnabled());
-  swipeCard({ translationX: -120 });
+  await waitFor(() => expect(screen.getByLabelText('Next nearest cafe')).toBeEnabled());
+  await swipeCard({ translationX: -120 });
   expect(await onCard('Tsuki')).toBeOnTheScreen();
   expect(await onCard('Approximate position')).toBeOnTheScreen();
-  expect(lastRegion().latitude).toBeLessThan(SHIBUYA.lat - 0.002);
-  swipeCard({ translationY: 120 });
+  await waitFor(() => expect(lastRegion().latitude).toBeLessThan(SHIBUYA.lat - 0.002));
+  await swipeCard({ translationY: 120 });
   expect(screen.queryByTestId('map-card')).toBeNull();
 });
 

@@ -31,7 +31,7 @@ export function goTo(camera: Camera, cafe?: CafePoint): void {
 }
 
 export const showCafe = (cafe: CafePoint) => goTo(cameraAt(cafe, ZOOM.street), cafe);
-export const slideTo = (target: Camera) => changeCameras(() => ({ target, view: target }));
+export const slideTo = (target: Camera) => changeCameras(() => ({ target, view: target, searched: target }));
 export const noteView = (view: Camera) => changeCameras(() => ({ view }));
 export const searchView = () => changeCameras(({ view }) => ({ searched: view }));
 export const choose = (first: CafePoint, step = 0) => useMapState.setState({ choice: { first, step } });
