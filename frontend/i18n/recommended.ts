@@ -34,7 +34,7 @@ export const recommended = messages({
     openThen: 'Nearby and open at that time',
     rule: {
       openNow: 'By their listed hours',
-      nearest: 'Few opening hours are known here, or most cafes are shut',
+      nearest: 'Few cafes here are known to be open',
       roasters: 'Coffee roasted by the shop',
       work: 'With Wi-Fi',
       kissaten: 'Japanese coffee houses',

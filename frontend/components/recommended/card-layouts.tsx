@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { RecommendedCafe } from '@cafe-finder/domain/schemas/recommendations';
 import { SPACE } from '@/constants/theme';
 import { ReasonCard } from './reason-card';
@@ -24,16 +24,18 @@ export function CardGrid({ cafes }: { cafes: RecommendedCafe[] }) {
 /** One row that scrolls sideways, from edge to edge of a phone. */
 export function CardShelf({ cafes }: { cafes: RecommendedCafe[] }) {
   return (
-    <FlatList
+    <ScrollView
       horizontal
-      data={cafes}
-      renderItem={({ item }) => <ReasonCard cafe={item} style={styles.shelved} />}
       showsHorizontalScrollIndicator={false}
       snapToInterval={CARD_WIDTH + SPACE.sm}
       decelerationRate="fast"
       style={styles.shelf}
       contentContainerStyle={styles.shelfContent}
-    />
+    >
+      {cafes.map((cafe) => (
+        <ReasonCard key={cafe.id} cafe={cafe} style={styles.shelved} />
+      ))}
+    </ScrollView>
   );
 }
 
@@ -43,5 +45,5 @@ const styles = StyleSheet.create({
   filling: { flexGrow: 1 },
   shelf: { marginHorizontal: -SPACE.page },
   shelfContent: { gap: SPACE.sm, paddingHorizontal: SPACE.page },
-  shelved: { width: CARD_WIDTH, flexGrow: 1 },
+  shelved: { width: CARD_WIDTH },
 });

@@ -45,7 +45,7 @@ export function WalkPlan({ cafes }: { cafes: RecommendedCafe[] }) {
   return (
     <View style={[styles.plan, wide && styles.widePlan]}>
       <View style={wide && styles.half}>
-        <MiniMap cafes={cafes} height={wide ? 420 : 200} />
+        <MiniMap cafes={cafes} height={wide ? 420 : 260} />
       </View>
       <View style={wide && styles.half}>
         {cafes.map((cafe, position) => (
