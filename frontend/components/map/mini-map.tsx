@@ -39,9 +39,7 @@ export function MiniMap({ cafes, height = 160 }: { cafes: Cafe[]; height?: numbe
     text: isWalk ? String(step + 1) : undefined,
   }));
   return (
-    <Touchable
-      aria-label={t('openMap')}
-      onPress={() => openOnMap(first)}
+    <View
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
       style={[styles.frame, { height, borderColor: border }]}
     >
@@ -55,7 +53,8 @@ export function MiniMap({ cafes, height = 160 }: { cafes: Cafe[]; height?: numbe
           onUnavailable={setUnavailable}
         />
       </View>
-    </Touchable>
+      <Touchable aria-label={t('openMap')} onPress={() => openOnMap(first)} style={StyleSheet.absoluteFill} />
+    </View>
   );
 }
 

@@ -69,7 +69,8 @@ function createMap(container: HTMLElement, target: Camera, still: boolean, title
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
     map.getCanvas().style.position = 'absolute';
-    if (!still) map.getCanvasContainer().style.cssText = 'touch-action:none;cursor:grab;user-select:none';
+    if (still) container.inert = true;
+    else map.getCanvasContainer().style.cssText = 'touch-action:none;cursor:grab;user-select:none';
     return map;
   } catch {
     return null;
