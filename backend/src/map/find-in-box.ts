@@ -10,7 +10,7 @@ let found = new Uint32Array();
 
 /** The tree positions of the cafes in the box that meet the criteria. The next call overwrites them. */
 export function findInBox(
-  { tree, schedules, scheduleCount }: ProjectedTree,
+  { tree, traits, schedules, scheduleCount }: ProjectedTree,
   box: Box,
   criteria: Omit<Criteria, 'test'>,
 ): Uint32Array {
@@ -36,12 +36,13 @@ export function findInBox(
       branch.west >= west && branch.east <= east && branch.south >= south && branch.north <= north;
     if (inside && keepsAll) {
       for (let at = branch.start; at < branch.end; at++) found[count++] = at;
-    } else if (branch.children) {
+    } else if (branch.children && !inside) {
       branch.children.forEach(visit);
     } else {
       for (let at = branch.start; at < branch.end; at++) {
-        const listing = listings[at]!;
-        if (sieve.allows(listing) && (inside || boxHolds(box, listing)) && confirms(at)) found[count++] = at;
+        if (!sieve.allows({ yes: traits[at * 3]!, unknown: traits[at * 3 + 1]!, hours: traits[at * 3 + 2]! }))
+          continue;
+        if ((inside || boxHolds(box, listings[at]!)) && confirms(at)) found[count++] = at;
       }
     }
   };

@@ -9,6 +9,8 @@ export interface ProjectedTree {
   tree: Branch;
   xs: Float64Array;
   ys: Float64Array;
+  /** Each listing's `yes`, `unknown` and `hours` side by side: a scan of all Japan then reads memory in order. */
+  traits: Int32Array;
   /** Equal for cafes with the same hours, so that a search works each schedule out once. */
   schedules: Uint32Array;
   scheduleCount: number;
@@ -27,15 +29,17 @@ function scheduleKey(cafe: Cafe): string {
 function project(tree: Branch): ProjectedTree {
   const { length } = tree.listings;
   const [xs, ys, schedules] = [new Float64Array(length), new Float64Array(length), new Uint32Array(length)];
+  const traits = new Int32Array(length * 3);
   const numbers = new Map<string, number>();
-  tree.listings.forEach(({ cafe, lat, lng }, at) => {
+  tree.listings.forEach(({ cafe, lat, lng, yes, unknown, hours }, at) => {
     const key = scheduleKey(cafe);
     if (!numbers.has(key)) numbers.set(key, numbers.size);
     xs[at] = worldX(lng);
     ys[at] = worldY(lat);
+    traits.set([yes, unknown, hours], at * 3);
     schedules[at] = numbers.get(key)!;
   });
-  return { tree, xs, ys, schedules, scheduleCount: numbers.size };
+  return { tree, xs, ys, traits, schedules, scheduleCount: numbers.size };
 }
 
 const projected = new WeakMap<Catalogue, { version: number; value: ProjectedTree }>();
