@@ -31,7 +31,7 @@ export function findInBox(
 
   const visit = (branch: Branch) => {
     if (branch.west > east || branch.east < west || branch.south > north || branch.north < south) return;
-    if (!sieve.allows(branch)) return;
+    if (!sieve.enters(branch)) return;
     const inside =
       branch.west >= west && branch.east <= east && branch.south >= south && branch.north <= north;
     if (inside && keepsAll) {

@@ -1,7 +1,7 @@
 import quickselect from 'quickselect';
 import { RADIANS_PER_DEGREE, type Point } from '@cafe-finder/domain/geo';
 import type { Cafe } from '@cafe-finder/domain/schemas/cafe';
-import { traitsOf, type Traits } from './traits';
+import { addCombinations, noCombinations, traitsOf, type Traits } from './traits';
 
 const LEAF_SIZE = 16;
 
@@ -44,6 +44,8 @@ export class Branch implements Traits {
   south = Infinity;
   east = -Infinity;
   north = -Infinity;
+  /** Which sets of filters some one cafe below meets. `yes` alone cannot tell, as it mixes cafes. */
+  readonly combinations = noCombinations();
   children: [Branch, Branch] | null = null;
 
   /** Covers `listings` from `start` to before `end`, which it reorders. */
@@ -53,7 +55,10 @@ export class Branch implements Traits {
     readonly end = listings.length,
   ) {
     for (let at = start; at < end; at++) this.include(listings[at]!);
-    if (end - start <= LEAF_SIZE) return;
+    if (end - start <= LEAF_SIZE) {
+      for (let at = start; at < end; at++) addCombinations(this.combinations, listings[at]!.yes);
+      return;
+    }
     const middle = (start + end) >> 1;
     quickselect(
       listings,
@@ -63,11 +68,15 @@ export class Branch implements Traits {
       this.east - this.west > this.north - this.south ? byLng : byLat,
     );
     this.children = [new Branch(listings, start, middle), new Branch(listings, middle, end)];
+    for (const { combinations } of this.children) {
+      for (let word = 0; word < combinations.length; word++) this.combinations[word]! |= combinations[word]!;
+    }
   }
 
   /** Widens the bounds and traits on the way to the listing at `position`, after it has changed. */
   widenFor(position: number): void {
     this.include(this.listings[position]!);
+    addCombinations(this.combinations, this.listings[position]!.yes);
     this.children?.find((child) => position < child.end)?.widenFor(position);
   }
 

@@ -56,7 +56,7 @@ export function findNearest(
   };
 
   const visit = (branch: Branch, gap: number) => {
-    if (gap > bound || !sieve.allows(branch) || (after && branch.squaredReach(from) < after.chord2)) return;
+    if (gap > bound || !sieve.enters(branch) || (after && branch.squaredReach(from) < after.chord2)) return;
     if (!branch.children) return scan(branch);
     const [low, high] = branch.children;
     const lowGap = low.squaredGap(from);

@@ -1,9 +1,9 @@
 import type { FilterId, MatchMode, Visit } from '@cafe-finder/domain/filters';
 import { isOpenFor } from '@cafe-finder/domain/hours/open-status';
 import type { Cafe } from '@cafe-finder/domain/schemas/cafe';
-import type { Listing } from './cafe-tree';
+import type { Branch, Listing } from './cafe-tree';
 import { nameMatcher } from './name-match';
-import { neededTraits, OPEN_BIT, type Traits } from './traits';
+import { hasCombination, neededTraits, OPEN_BIT, type Traits } from './traits';
 
 export interface Criteria extends Partial<Visit> {
   filters?: readonly FilterId[];
@@ -35,6 +35,11 @@ export class Sieve {
     if ((hours & this.hours) !== this.hours) return false;
     if (!this.unconfirmed) return (yes & this.facts) === this.facts;
     return (unknown & this.facts) !== 0 && ((yes | unknown) & this.facts) === this.facts;
+  }
+
+  /** False when no cafe below the branch can pass. */
+  enters(branch: Branch): boolean {
+    return this.allows(branch) && (this.unconfirmed || hasCombination(branch.combinations, this.facts));
   }
 
   /** The slower checks, for a listing that `allows` has let through. */

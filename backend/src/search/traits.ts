@@ -49,3 +49,17 @@ export function neededTraits(filters: readonly FilterId[], visit: Visit): { fact
   const arrival = minuteOfDay(visit.atMs);
   return { facts, hours: facts & OPEN_BIT ? hourBits(arrival, arrival + Math.max(1, visit.stayMin)) : 0 };
 }
+
+/** A bit for each possible set of filters. */
+export const noCombinations = (): Int32Array => new Int32Array(2 ** FILTER_IDS.length / 32);
+
+export const hasCombination = (combinations: Int32Array, facts: number): boolean =>
+  (combinations[facts >> 5]! & (1 << (facts & 31))) !== 0;
+
+/** Marks every subset of a cafe's `yes` bits. */
+export function addCombinations(combinations: Int32Array, yes: number): void {
+  if (hasCombination(combinations, yes)) return;
+  for (let subset = yes; subset > 0; subset = (subset - 1) & yes)
+    combinations[subset >> 5]! |= 1 << (subset & 31);
+  combinations[0]! |= 1;
+}
