@@ -46,7 +46,7 @@ export function CafeRow({ cafe, unknownOf, selected, onPress, ...hover }: CafeRo
       <View style={styles.body}>
         <View style={styles.top}>
           <View style={styles.names}>
-            <Txt testID="cafe-name" size="strong" numberOfLines={2} style={styles.name}>
+            <Txt testID="cafe-name" size="strong" style={styles.name}>
               {cafe.name}
             </Txt>
             {english && (
